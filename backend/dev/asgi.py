@@ -1,0 +1,3 @@
+from config.asgi import application
+
+__all__ = ["application"]

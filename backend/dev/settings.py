@@ -1,0 +1,36 @@
+"""The production settings, with fake gateways and plain HTTP."""
+
+from pathlib import Path
+
+import environ
+
+DEV_DIRECTORY = Path(__file__).resolve().parent
+environ.Env.read_env(DEV_DIRECTORY.parent / ".env")
+environ.Env.read_env(DEV_DIRECTORY / "defaults.env")
+
+from config import settings as production  # noqa: E402
+from config.environment import env  # noqa: E402
+from config.settings import *  # noqa: E402, F403
+
+DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(DEV_DIRECTORY.parent / "var")))
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(DATA_DIRECTORY / "media"))
+OUTBOX_PATH = DATA_DIRECTORY / "outbox.jsonl"
+
+INSTALLED_APPS = [*production.INSTALLED_APPS, "corsheaders", "dev"]
+ROOT_URLCONF = "dev.urls"
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
+
+# A phone on the same Wi-Fi uses this machine's address. Only the browser preview needs CORS.
+ALLOWED_HOSTS = ["*"]
+SECURE_SSL_REDIRECT = False
+MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *production.MIDDLEWARE]
+CORS_ALLOW_ALL_ORIGINS = True
+CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
+
+RATE_LIMITS = {scope: (100_000, window) for scope, (_, window) in production.RATE_LIMITS.items()}
+
+PAYMENT_PROVIDERS = dict.fromkeys(["mtn", "airtel", "finflo"], "dev.fake_provider.FakeProvider")
+SMS_SENDER = "dev.fake_senders.FakeSmsSender"
+PUSH_SENDER = "dev.fake_senders.FakePushSender"
+if env.str("EMAIL_URL") == "dummymail://":
+    EMAIL_BACKEND = "dev.fake_senders.FakeEmailBackend"
