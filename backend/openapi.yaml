@@ -3700,12 +3700,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Message'
-          readOnly: true
         offers:
           type: array
           items:
             $ref: '#/components/schemas/Offer'
-          readOnly: true
       required:
       - budget_ugx
       - buyer
@@ -3986,6 +3984,106 @@ components:
       - refund_due
       - amount_mismatch
       type: string
+    ExportedAgreement:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reference:
+          type: string
+        status:
+          $ref: '#/components/schemas/AgreementStatus'
+        vehicle_name:
+          type: string
+        buyer_name:
+          type: string
+        company_name:
+          type: string
+        total_repayable_ugx:
+          type: integer
+        paid_ugx:
+          type: integer
+        outstanding_ugx:
+          type: integer
+        next_due_date:
+          type: string
+          format: date
+          nullable: true
+        next_due_ugx:
+          type: integer
+        arrears_ugx:
+          type: integer
+        pay_now_ugx:
+          type: integer
+        days_overdue:
+          type: integer
+        principal_ugx:
+          type: integer
+        instalment_ugx:
+          type: integer
+        total_interest_ugx:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        buyer:
+          $ref: '#/components/schemas/Buyer'
+        company:
+          $ref: '#/components/schemas/CompanyContact'
+        vehicle_id:
+          type: string
+          format: uuid
+        deposit_ugx:
+          type: integer
+        annual_rate_pct:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,3}(?:\.\d{0,2})?$
+        term_months:
+          type: integer
+        start_date:
+          type: string
+          format: date
+        status_reason:
+          type: string
+        handed_over_at:
+          type: string
+          format: date-time
+          nullable: true
+        instalments:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScheduleRow'
+      required:
+      - annual_rate_pct
+      - arrears_ugx
+      - buyer
+      - buyer_name
+      - company
+      - company_name
+      - created_at
+      - days_overdue
+      - deposit_ugx
+      - handed_over_at
+      - id
+      - instalment_ugx
+      - instalments
+      - next_due_date
+      - next_due_ugx
+      - outstanding_ugx
+      - paid_ugx
+      - pay_now_ugx
+      - principal_ugx
+      - reference
+      - start_date
+      - status
+      - status_reason
+      - term_months
+      - total_interest_ugx
+      - total_repayable_ugx
+      - vehicle_id
+      - vehicle_name
     ExportedPayment:
       type: object
       properties:
@@ -5155,7 +5253,7 @@ components:
         agreements:
           type: array
           items:
-            $ref: '#/components/schemas/AgreementDetail'
+            $ref: '#/components/schemas/ExportedAgreement'
         payments:
           type: array
           items:

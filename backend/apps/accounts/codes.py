@@ -58,9 +58,9 @@ def send_code(*, contact: str, purpose: str) -> None:
 def consume_code(*, contact: str, purpose: str, code: str) -> None:
     """Delete the matching code, or raise `DomainError`.
 
-    The transaction is durable because an outer rollback would undo the attempt count.
+    Do not call this in a transaction: its rollback would undo the attempt count.
     """
-    with transaction.atomic(durable=True):
+    with transaction.atomic():
         stored = (
             OneTimeCode.objects.select_for_update()
             .filter(contact_digest=_digest_contact(contact), expires_at__gt=timezone.now())

@@ -63,7 +63,7 @@ class AgreementSerializer(serializers.Serializer):
         return super().to_representation(instance)
 
 
-class AgreementDetailSerializer(AgreementSerializer, LoanCostSerializer):
+class AgreementTermsSerializer(AgreementSerializer, LoanCostSerializer):
     created_at = serializers.DateTimeField()
     buyer = BuyerSerializer()
     company = CompanyContactSerializer()
@@ -74,6 +74,9 @@ class AgreementDetailSerializer(AgreementSerializer, LoanCostSerializer):
     start_date = serializers.DateField()
     status_reason = serializers.CharField()
     handed_over_at = serializers.DateTimeField(allow_null=True)
+
+
+class AgreementDetailSerializer(AgreementTermsSerializer):
     can_default = serializers.BooleanField(source="standing.can_default")
     instalments = serializers.SerializerMethodField()
 

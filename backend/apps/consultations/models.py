@@ -67,6 +67,15 @@ class ConsultationMessage(BaseModel):
     author_role = models.CharField(max_length=10, choices=Role)
     body = models.TextField()
 
+    class Meta:
+        ordering = ["created_at"]
+
+
+class OfferManager(models.Manager["Offer"]):
+    def get_queryset(self) -> models.QuerySet["Offer"]:
+        # An offer is never shown without its vehicle.
+        return super().get_queryset().select_related("vehicle")
+
 
 class Offer(BaseModel):
     consultation = models.ForeignKey(Consultation, models.CASCADE, related_name="offers")
@@ -78,7 +87,10 @@ class Offer(BaseModel):
     status = models.CharField(max_length=10, choices=OfferStatus, default=OfferStatus.OPEN)
     expires_at = models.DateTimeField()
 
+    objects = OfferManager()
+
     class Meta:
+        ordering = ["created_at"]
         constraints = [
             models.UniqueConstraint(
                 name="one_open_offer_per_consultation",

@@ -1,12 +1,11 @@
 from typing import Any
 
 from django.utils.translation import gettext as _
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from apps.accounts.serializers import BuyerSerializer
 from apps.companies.serializers import CompanyContactSerializer
-from apps.consultations.models import Consultation, ConsultationStatus, ContactChannel, OfferStatus
+from apps.consultations.models import ConsultationStatus, ContactChannel, OfferStatus
 from apps.core.fields import AmountField
 from apps.core.formatting import format_ugx
 from apps.core.permissions import Role
@@ -83,14 +82,5 @@ class ConsultationDetailSerializer(ConsultationSerializer):
     budget_ugx = serializers.IntegerField(allow_null=True)
     replied_at = serializers.DateTimeField(allow_null=True)
     decline_reason = serializers.CharField()
-    messages = serializers.SerializerMethodField()
-    offers = serializers.SerializerMethodField()
-
-    @extend_schema_field(MessageSerializer(many=True))
-    def get_messages(self, consultation: Consultation) -> Any:
-        return MessageSerializer(consultation.messages.order_by("created_at"), many=True).data
-
-    @extend_schema_field(OfferSerializer(many=True))
-    def get_offers(self, consultation: Consultation) -> Any:
-        offers = consultation.offers.select_related("vehicle").order_by("created_at")
-        return OfferSerializer(offers, many=True).data
+    messages = MessageSerializer(many=True)
+    offers = OfferSerializer(many=True)

@@ -1,12 +1,13 @@
 from rest_framework import serializers
 
 from apps.accounts.serializers import AccountSerializer, DeviceSerializer
-from apps.agreements.serializers import AgreementDetailSerializer
+from apps.agreements.serializers import AgreementTermsSerializer
 from apps.consultations.serializers import ConsultationDetailSerializer
 from apps.inspections.serializers import InspectionSerializer
 from apps.kyc.serializers import KycDocumentDetailSerializer
 from apps.notifications.serializers import NotificationSerializer
 from apps.payments.serializers import PaymentSerializer
+from apps.quotes.serializers import ScheduleRowSerializer
 from apps.reminders.serializers import ReminderSerializer
 from apps.reviews.serializers import ReviewSerializer
 
@@ -21,6 +22,10 @@ class DeletionStatusSerializer(serializers.Serializer):
     )
 
 
+class ExportedAgreementSerializer(AgreementTermsSerializer):
+    instalments = ScheduleRowSerializer(many=True)
+
+
 class ExportedPaymentSerializer(PaymentSerializer):
     settled_at = serializers.DateTimeField(allow_null=True)
     payer_phone = serializers.CharField()
@@ -33,7 +38,7 @@ class PersonalDataSerializer(serializers.Serializer):
     kyc_documents = KycDocumentDetailSerializer(many=True)
     consultations = ConsultationDetailSerializer(many=True)
     inspections = InspectionSerializer(many=True)
-    agreements = AgreementDetailSerializer(many=True)
+    agreements = ExportedAgreementSerializer(many=True)
     payments = ExportedPaymentSerializer(many=True)
     reminders = ReminderSerializer(many=True)
     reviews = ReviewSerializer(many=True)

@@ -95,7 +95,7 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
-                "abstract": False,
+                "ordering": ["created_at"],
             },
         ),
         migrations.CreateModel(
@@ -137,6 +137,9 @@ class Migration(migrations.Migration):
                     ),
                 ),
             ],
+            options={
+                "ordering": ["created_at"],
+            },
         ),
         migrations.AddIndex(
             model_name="consultation",
