@@ -3921,6 +3921,8 @@ components:
         requested_at:
           type: string
           format: date-time
+        can_withdraw:
+          type: boolean
         erase_after:
           type: string
           format: date-time
@@ -3931,6 +3933,7 @@ components:
           description: If true, the rest of the account is erased when its agreements
             close.
       required:
+      - can_withdraw
       - erase_after
       - has_unsettled_money
       - requested_at
@@ -4106,7 +4109,7 @@ components:
           type: integer
         excess_ugx:
           type: integer
-        refunded_ugx:
+        refund_due_ugx:
           type: integer
         vehicle_name:
           type: string
@@ -4134,7 +4137,7 @@ components:
       - provider_ref
       - receipt_no
       - reference
-      - refunded_ugx
+      - refund_due_ugx
       - settled_at
       - status
       - vehicle_name
@@ -5008,7 +5011,7 @@ components:
           type: integer
         excess_ugx:
           type: integer
-        refunded_ugx:
+        refund_due_ugx:
           type: integer
         vehicle_name:
           type: string
@@ -5023,7 +5026,7 @@ components:
       - id
       - method
       - reference
-      - refunded_ugx
+      - refund_due_ugx
       - status
       - vehicle_name
     PaymentDetail:
@@ -5048,7 +5051,7 @@ components:
           type: integer
         excess_ugx:
           type: integer
-        refunded_ugx:
+        refund_due_ugx:
           type: integer
         vehicle_name:
           type: string
@@ -5058,7 +5061,7 @@ components:
           $ref: '#/components/schemas/CompanyContact'
         outstanding_ugx:
           type: integer
-        refund_due_ugx:
+        refunded_ugx:
           type: integer
         settled_at:
           type: string
@@ -5202,7 +5205,7 @@ components:
           type: integer
         excess_ugx:
           type: integer
-        refunded_ugx:
+        refund_due_ugx:
           type: integer
       required:
       - agreement_id
@@ -5212,7 +5215,7 @@ components:
       - id
       - method
       - reference
-      - refunded_ugx
+      - refund_due_ugx
       - status
     Person:
       type: object

@@ -48,7 +48,7 @@ class PaymentSummarySerializer(serializers.Serializer):
     status = serializers.ChoiceField(PaymentStatus.choices)
     amount_ugx = serializers.IntegerField()
     excess_ugx = serializers.IntegerField()
-    refunded_ugx = serializers.IntegerField()
+    refund_due_ugx = serializers.IntegerField()
 
 
 class PaymentSerializer(PaymentSummarySerializer):
@@ -65,7 +65,7 @@ class PaidInstalmentSerializer(serializers.Serializer):
 class PaymentDetailSerializer(PaymentSerializer):
     company = CompanyContactSerializer()
     outstanding_ugx = serializers.IntegerField(source="agreement.outstanding_ugx")
-    refund_due_ugx = serializers.IntegerField()
+    refunded_ugx = serializers.IntegerField()
     settled_at = serializers.DateTimeField(allow_null=True)
     payer_phone = serializers.CharField()
     provider_ref = serializers.CharField()

@@ -21,6 +21,10 @@ class DeletionRequest:
     erase_after: datetime
     has_unsettled_money: bool
 
+    @property
+    def can_withdraw(self) -> bool:
+        return timezone.now() < self.erase_after
+
 
 def has_unsettled_money(user: User) -> bool:
     """Whether `user` owes money, is owed a refund, or has a payment that is not decided."""
@@ -53,7 +57,7 @@ def request_deletion(*, user: User) -> DeletionRequest:
 @transaction.atomic
 def withdraw_deletion_request(*, user: User) -> None:
     user = User.objects.select_for_update(no_key=True).get(id=user.id)
-    if get_deletion_request(user=user).erase_after <= timezone.now():
+    if not get_deletion_request(user=user).can_withdraw:
         message = _("The 7 days for withdrawing this request have passed.")
         raise ConflictError("withdrawal_period_over", message)
     user.save_changes(deletion_requested_at=None)

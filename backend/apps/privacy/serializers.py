@@ -14,6 +14,7 @@ from apps.reviews.serializers import ReviewSerializer
 
 class DeletionStatusSerializer(serializers.Serializer):
     requested_at = serializers.DateTimeField()
+    can_withdraw = serializers.BooleanField()
     erase_after = serializers.DateTimeField(
         help_text="The request can be withdrawn until then. KYC documents are erased then."
     )

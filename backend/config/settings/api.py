@@ -64,7 +64,6 @@ SPECTACULAR_SETTINGS = {
         "PaymentMethod": "apps.payments.models.PaymentMethod",
         "PaymentStatus": "apps.payments.models.PaymentStatus",
         "Role": "apps.core.permissions.Role",
-        "VehicleSort": "apps.vehicles.selectors.VehicleSort",
         "VehicleStatus": "apps.vehicles.models.VehicleStatus",
         "VehicleType": "apps.vehicles.models.VehicleType",
         "VerificationStatus": "apps.companies.models.VerificationStatus",
