@@ -1,0 +1,3 @@
+const { name, slug, version, scheme, orientation } = require('../app.config')
+
+module.exports = { name, slug, version, scheme, orientation, platforms: ['android', 'ios', 'web'] }
