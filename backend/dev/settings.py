@@ -12,7 +12,13 @@ from config import settings as production  # noqa: E402
 from config.environment import env  # noqa: E402
 from config.settings import *  # noqa: E402, F403
 
-DATA_DIRECTORY = Path(env.str("DATA_DIRECTORY", default=str(DEV_DIRECTORY.parent / "var")))
+# A named instance has its own database, Redis keys and files, so it can run beside `npm run dev`.
+INSTANCE_NAME = env.str("INSTANCE_NAME", default="")
+if INSTANCE_NAME:
+    production.DATABASES["default"]["NAME"] += f"_{INSTANCE_NAME}"
+    production.CELERY_BROKER_TRANSPORT_OPTIONS["global_keyprefix"] = f"{INSTANCE_NAME}:"
+
+DATA_DIRECTORY = DEV_DIRECTORY.parent / "var" / INSTANCE_NAME
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(DATA_DIRECTORY / "media"))
 OUTBOX_PATH = DATA_DIRECTORY / "outbox.jsonl"
 
