@@ -18,6 +18,7 @@ const DrawerItem = ({ icon, label, isActive = false, onPress }: DrawerItemProps)
   return (
     <Touchable
       role="menuitem"
+      aria-label={label}
       aria-selected={isActive}
       style={[styles.item, isActive && styles.active]}
       onPress={onPress}

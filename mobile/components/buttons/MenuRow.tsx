@@ -13,7 +13,7 @@ interface MenuRowProps {
 }
 
 const MenuRow = ({ icon, label, detail, count, onPress }: MenuRowProps) => (
-  <Touchable onPress={onPress}>
+  <Touchable aria-label={[label, detail, count].join(' ').trim()} onPress={onPress}>
     <Row>
       <Icon name={icon} />
       <Stack gap="none" isFlexible>

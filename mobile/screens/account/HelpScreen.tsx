@@ -65,15 +65,17 @@ const HelpScreen = ({ route }: ScreenProps<'Help'>) => {
       <Card title={translate('COMMON_QUESTIONS')}>
         {QUESTIONS.map((question) => {
           const isOpen = question === openQuestion
+          const questionText = translate(`FAQ_${question}_QUESTION`)
           return (
             <Stack key={question} gap="xs">
               <Divider />
               <Touchable
+                aria-label={questionText}
                 aria-expanded={isOpen}
                 onPress={() => setOpenQuestion(isOpen ? '' : question)}
               >
                 <Row isJustified>
-                  <AppText variant="strong">{translate(`FAQ_${question}_QUESTION`)}</AppText>
+                  <AppText variant="strong">{questionText}</AppText>
                   <Icon name={isOpen ? 'expand-less' : 'expand-more'} />
                 </Row>
               </Touchable>

@@ -10,6 +10,7 @@ const redactEvent = (event: Event): void => {
   event.clearMetadata('promise rejection tracking')
   event.clearMetadata('ErrorUtils globalHandler')
   event.clearMetadata('error cause')
+  event.clearMetadata('notify()')
 }
 
 /** Starts Bugsnag when `apiKey` is set. Returns the function that reports a handled error. */
