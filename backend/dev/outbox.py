@@ -1,7 +1,6 @@
 """Everything that the fake senders send. A file, so that every process shares it."""
 
 import json
-import sys
 from typing import Any
 
 from django.conf import settings
@@ -15,7 +14,7 @@ def append_message(*, channel: str, recipient: str, text: str, **details: Any) -
     with settings.OUTBOX_PATH.open("a") as file:
         file.write(json.dumps(message | details) + "\n")
     # Not a log record, because the log formatter would redact the recipient.
-    print(f"[{channel} to {recipient}] {text}", file=sys.stderr)  # noqa: T201
+    print(f"[{channel} to {recipient}] {text}", flush=True)  # noqa: T201
 
 
 def list_messages(recipient: str = "") -> list[dict[str, Any]]:

@@ -35,6 +35,9 @@ CORS_ALLOW_HEADERS = ["authorization", "content-type", "idempotency-key"]
 
 RATE_LIMITS = {scope: (100_000, window) for scope, (_, window) in production.RATE_LIMITS.items()}
 
+# The fake senders print sign-in codes to the terminal.
+CELERY_WORKER_REDIRECT_STDOUTS = False
+
 PAYMENT_PROVIDERS = dict.fromkeys(["mtn", "airtel", "finflo"], "dev.fake_provider.FakeProvider")
 SMS_SENDER = "dev.fake_senders.FakeSmsSender"
 PUSH_SENDER = "dev.fake_senders.FakePushSender"
