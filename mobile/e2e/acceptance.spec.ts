@@ -136,7 +136,7 @@ test('9. cash reduces the balance once an agent records it', async ({ borrowerAp
 test('10. a reminder is pushed at 09:00, two days early', async ({ agreement, borrowerApp }) => {
   await borrowerApp.openMenuItem('Reminders')
   await borrowerApp.pressButton('Add reminder')
-  await borrowerApp.chooseOption('2')
+  await borrowerApp.chooseOption('2 days before')
   await borrowerApp.pressButton(/^Time of day/)
   await borrowerApp.page.locator('input[type=time]').fill('09:00')
   await borrowerApp.pressButton('Done')

@@ -28,8 +28,12 @@ export const useAllCompanies = (isEnabled: boolean) =>
 export const useCompany = (id: string) =>
   useQuery({ queryKey: ['companies', id], queryFn: () => CompanyApi.getCompany(id) })
 
-export const useCompanyProfile = (id: string) =>
-  useQuery({ queryKey: ['companies', id, 'profile'], queryFn: () => CompanyApi.getProfile(id) })
+export const useCompanyProfile = (id: string, isEnabled = true) =>
+  useQuery({
+    queryKey: ['companies', id, 'profile'],
+    queryFn: () => CompanyApi.getProfile(id),
+    enabled: isEnabled,
+  })
 
 export const useCreateCompany = () => useWrite(CompanyApi.createCompany, SCOPES)
 

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type {
   Buyer,
+  FinancingTerms,
   Offer,
   Reminder,
   Review,
@@ -48,7 +49,12 @@ export type Routes = {
 
   LoanBook: { filter: LoanBookFilter } | undefined
   AgreementForm: { buyer: Buyer; offer: Offer } | undefined
-  OfferForm: { consultationId: string; vehicle: VehicleReference | null; depositUgx: number | null }
+  OfferForm: {
+    consultationId: string
+    vehicle: VehicleReference | null
+    depositUgx: number | null
+    publishedTerms?: FinancingTerms | null
+  }
   RescheduleInspection: { inspectionId: string }
   CashQueue: undefined
   RecordCash: { agreementId: string }

@@ -11,6 +11,9 @@ export const formatUgx = (amountUgx: number): string => `UGX\u00a0${formatIntege
 export const toFieldText = (value: number | null | undefined): string =>
   typeof value === 'number' ? formatInteger(value) : ''
 
+export const toPercentFieldText = (decimal: string | undefined): string =>
+  decimal === undefined ? '' : String(Number(decimal))
+
 export const formatPercent = (decimal: string): string => `${Number(decimal)}%`
 
 /** Returns whole shillings, or null when `text` could mean another amount, as "1.500" could. */

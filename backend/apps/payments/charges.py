@@ -61,7 +61,13 @@ def _apply_final_status(payment_id: UUID, status: ChargeStatus, expected_currenc
         settle_payment(payment)
     else:
         payment.save_changes(provider_payload=status.payload, provider_ref=status.provider_ref)
-        open_exception(payment, ExceptionKind.AMOUNT_MISMATCH, f"{status.currency} {status.amount}")
+        open_exception(payment, ExceptionKind.AMOUNT_MISMATCH, _format_reported_amount(status))
+
+
+def _format_reported_amount(status: ChargeStatus) -> str:
+    """Group the digits of an integer amount, and keep any other text as the provider sent it."""
+    amount = f"{Decimal(status.amount):,}" if status.amount.isdecimal() else status.amount
+    return f"{status.currency} {amount}"
 
 
 def _is_expected_amount(status: ChargeStatus, amount_ugx: int, currency: str) -> bool:

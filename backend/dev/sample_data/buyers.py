@@ -3,6 +3,7 @@
 from datetime import time, timedelta
 from decimal import Decimal
 
+import time_machine
 from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 from PIL import Image, ImageDraw
@@ -20,6 +21,8 @@ from apps.payments.cash import record_cash_receipt
 from apps.payments.initiation import initiate_payment
 from apps.payments.models import PaymentMethod
 from apps.reminders.services import create_reminder
+from apps.notifications.services import mark_all_read
+from apps.reports.portfolio import get_start_of_day
 from apps.reviews.services import save_review
 from apps.vehicles.models import Vehicle
 
@@ -139,13 +142,16 @@ def _finance_vehicle(
         term_months=SAMPLE_TERM_MONTHS,
         start_date=timezone.localdate() - relativedelta(months=age_months, days=18),
     )
-    for number in range(1, paid_count + 1):
-        record_cash_receipt(
-            agent=agent,
-            agreement_id=agreement.id,
-            amount_ugx=agreement.instalment_ugx,
-            receipt_no=f"S{age_months}-{number:03d}",
-        )
+    for instalment in agreement.instalments.order_by("number")[:paid_count]:
+        paid_at = get_start_of_day(instalment.due_date) + timedelta(hours=10)
+        with time_machine.travel(paid_at.timestamp()):
+            record_cash_receipt(
+                agent=agent,
+                agreement_id=agreement.id,
+                amount_ugx=instalment.amount_due_ugx,
+                receipt_no=f"S{age_months}-{instalment.number:03d}",
+            )
+    mark_all_read(user=buyer)
     return agreement
 
 

@@ -23,7 +23,7 @@ test('a reminder can be edited', async () => {
   await addReminder()
 
   await pressButton('Edit')
-  await chooseOption('0')
+  await chooseOption('On the due date')
   await pressButton('Save')
 
   expect(await screen.findByText('On the due date, 08:00')).toBeVisible()

@@ -14,9 +14,11 @@ const AuditEventCard = ({ item: event }: ItemProps<AuditEvent>) => {
   const navigation = useNavigation<Navigation>()
   const openDocument = () => navigation.navigate('KycReview', { documentId: event.target_id })
   return (
-    <Card onPress={event.action.startsWith('kyc_') ? openDocument : undefined}>
+    <Card
+      title={translate(`AUDIT_${toKeySuffix(event.action)}`)}
+      onPress={event.action.startsWith('kyc_') ? openDocument : undefined}
+    >
       <Stack gap="none">
-        <AppText variant="strong">{translate(`AUDIT_${toKeySuffix(event.action)}`)}</AppText>
         {event.target_label !== '' && <AppText>{event.target_label}</AppText>}
         <AppText variant="label">{`${formatName(event.actor_name)} · ${formatDateTime(event.created_at)}`}</AppText>
       </Stack>

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import AppText from '@/components/base/AppText'
+import Icon from '@/components/base/Icon'
+import Row from '@/components/base/Row'
 import Touchable from '@/components/base/Touchable'
 import { colors, radii, spacing } from '@/config/theme'
 
@@ -17,9 +19,12 @@ const Card = ({ title, style, onPress, children }: CardProps) => {
   return (
     <Container style={[styles.card, style]} onPress={onPress}>
       {title !== undefined && (
-        <AppText variant="heading" role="heading">
-          {title}
-        </AppText>
+        <Row isJustified>
+          <AppText variant="heading" role="heading">
+            {title}
+          </AppText>
+          {onPress && <Icon name="chevron-right" />}
+        </Row>
       )}
       {children}
     </Container>

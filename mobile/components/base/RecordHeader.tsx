@@ -12,7 +12,7 @@ interface RecordHeaderProps {
 }
 
 const RecordHeader = ({ title, subtitle, status }: RecordHeaderProps) => (
-  <Stack gap="none">
+  <Stack gap="xs">
     <Row isJustified canWrap>
       <AppText variant="heading" style={styles.title}>
         {title}

@@ -12,7 +12,7 @@ const Row = ({ gap = 'sm', isJustified, canWrap, style, ...viewProps }: RowProps
   <View
     style={[
       styles.row,
-      { columnGap: spacing[gap] },
+      { gap: spacing[gap] },
       isJustified && styles.justified,
       canWrap && styles.wrapping,
       style,
@@ -24,7 +24,7 @@ const Row = ({ gap = 'sm', isJustified, canWrap, style, ...viewProps }: RowProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   justified: { justifyContent: 'space-between' },
-  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
 })
 
 export default Row

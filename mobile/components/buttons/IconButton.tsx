@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native'
 
 import Icon, { type IconName } from '@/components/base/Icon'
 import Touchable from '@/components/base/Touchable'
-import { colors, type Color } from '@/config/theme'
+import { colors, radii, sizes, type Color } from '@/config/theme'
 
 interface IconButtonProps {
   icon: IconName
   label: string
   color?: Color
+  isFilled?: boolean
   onPress: () => void
   children?: ReactNode
 }
@@ -17,15 +18,28 @@ const IconButton = ({
   icon,
   label,
   color = 'secondaryText',
+  isFilled,
   onPress,
   children,
 }: IconButtonProps) => (
-  <Touchable aria-label={label} style={styles.button} onPress={onPress}>
+  <Touchable
+    aria-label={label}
+    style={[styles.button, isFilled && styles.filled]}
+    onPress={onPress}
+  >
     <Icon name={icon} color={colors[color]} />
     {children}
   </Touchable>
 )
 
-const styles = StyleSheet.create({ button: { alignItems: 'center' } })
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+  filled: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.control,
+    backgroundColor: colors.primary,
+  },
+})
 
 export default IconButton

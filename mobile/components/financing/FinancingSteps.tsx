@@ -2,10 +2,9 @@ import type { ReactNode } from 'react'
 
 import AppText from '@/components/base/AppText'
 import Card from '@/components/base/Card'
-import Icon from '@/components/base/Icon'
 import Row from '@/components/base/Row'
 import Stack from '@/components/base/Stack'
-import { colors } from '@/config/theme'
+import StageMarker from '@/components/financing/StageMarker'
 import { toKeySuffix, translate } from '@/lang/translate'
 import type { FinancingStep } from '@/types/api.generated'
 
@@ -31,11 +30,7 @@ const FinancingSteps = ({ step, children }: FinancingStepsProps) => {
     <Card title={translate('STEP_OF_TOTAL', { step: currentIndex + 1, total: STAGE_KEYS.length })}>
       {STAGE_KEYS.map((key, index) => (
         <Row key={key}>
-          {index < currentIndex && <Icon name="check-circle" color={colors.success} />}
-          {index === currentIndex && <Icon name="radio-button-checked" color={colors.primary} />}
-          {index > currentIndex && (
-            <Icon name="radio-button-unchecked" color={colors.inputBorder} />
-          )}
+          <StageMarker index={index} currentIndex={currentIndex} />
           {index === currentIndex ? (
             <Stack gap="none" isFlexible>
               <AppText variant="strong">{translate(key)}</AppText>

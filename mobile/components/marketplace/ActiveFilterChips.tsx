@@ -1,3 +1,4 @@
+import Row from '@/components/base/Row'
 import Chip from '@/components/fields/Chip'
 import type { VehicleFilters } from '@/forms/marketplaceSchemas'
 import { toKeySuffix, translate, type TextKey } from '@/lang/translate'
@@ -24,16 +25,24 @@ const ActiveFilterChips = ({ filters, companies, onChange }: ActiveFilterChipsPr
     max: formatLimit('UP_TO_AMOUNT', filters.max),
     max_instalment_ugx: formatLimit('UP_TO_PER_MONTH', filters.max_instalment_ugx),
   }
-  return Object.entries(labels).map(
-    ([name, label]) =>
-      label !== undefined && (
-        <Chip
-          key={name}
-          state="removable"
-          label={label}
-          onPress={() => onChange({ ...filters, [name]: undefined })}
-        />
-      ),
+  const chips = Object.entries(labels).flatMap(([name, label]) =>
+    label === undefined ? (
+      []
+    ) : (
+      <Chip
+        key={name}
+        state="removable"
+        label={label}
+        onPress={() => onChange({ ...filters, [name]: undefined })}
+      />
+    ),
+  )
+  return (
+    chips.length > 0 && (
+      <Row gap="xs" canWrap>
+        {chips}
+      </Row>
+    )
   )
 }
 

@@ -58,7 +58,7 @@ const PhotoPager = ({ photos }: PhotoPagerProps) => {
   }
   return (
     <View
-      style={styles.viewport}
+      style={[styles.viewport, styles.frame]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <GestureDetector gesture={swipe}>
@@ -73,17 +73,17 @@ const PhotoPager = ({ photos }: PhotoPagerProps) => {
           ))}
         </Animated.View>
       </GestureDetector>
-      <Row gap="none" style={styles.controls}>
+      <Row isJustified style={styles.controls}>
         <IconButton
           icon="chevron-left"
-          color="onPrimary"
+          color="primary"
           label={translate('PREVIOUS_PHOTO')}
           onPress={() => showPhoto(index - 1)}
         />
-        <AppText color="onPrimary">{`${index + 1} / ${photos.length}`}</AppText>
+        <AppText variant="label">{`${index + 1} / ${photos.length}`}</AppText>
         <IconButton
           icon="chevron-right"
-          color="onPrimary"
+          color="primary"
           label={translate('NEXT_PHOTO')}
           onPress={() => showPhoto(index + 1)}
         />
@@ -96,13 +96,8 @@ const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', borderRadius: radii.card },
   strip: { flexDirection: 'row' },
   photo: { width: '100%' },
-  controls: {
-    position: 'absolute',
-    right: spacing.xs,
-    top: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.inverseSurface,
-  },
+  frame: { borderColor: colors.border, borderWidth: 1 },
+  controls: { backgroundColor: colors.surface },
 })
 
 export default PhotoPager

@@ -19,7 +19,7 @@ import QuotePreview from '@/screens/financing/QuotePreview'
 import type { Buyer } from '@/types/api.generated'
 import type { ScreenProps } from '@/types/navigation'
 import { formatName, formatPrimaryContact } from '@/utils/contacts'
-import { toFieldText } from '@/utils/numbers'
+import { toFieldText, toPercentFieldText } from '@/utils/numbers'
 import { toNamedOption, type Option } from '@/utils/options'
 
 const toBuyerOption = (buyer: Buyer): Option => ({
@@ -41,7 +41,7 @@ const AgreementFormScreen = ({ navigation, route }: ScreenProps<'AgreementForm'>
       vehicle_id: offer ? toNamedOption(offer.vehicle) : null,
       principal_ugx: toFieldText(offer?.cost.principal_ugx),
       deposit_ugx: toFieldText(offer?.deposit_ugx),
-      annual_rate_pct: offer?.annual_rate_pct ?? '',
+      annual_rate_pct: toPercentFieldText(offer?.annual_rate_pct),
       term_months: toFieldText(offer?.term_months),
       start_date: today,
     },

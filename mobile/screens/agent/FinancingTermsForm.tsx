@@ -7,7 +7,7 @@ import { useApiForm } from '@/forms/useApiForm'
 import { usePublishTerms } from '@/hooks/companies'
 import { translate } from '@/lang/translate'
 import type { FinancingTerms } from '@/types/api.generated'
-import { toFieldText } from '@/utils/numbers'
+import { toFieldText, toPercentFieldText } from '@/utils/numbers'
 import { showToast } from '@/utils/toasts'
 
 interface FinancingTermsFormProps {
@@ -20,8 +20,8 @@ const FinancingTermsForm = ({ companyId, terms }: FinancingTermsFormProps) => {
   const form = useApiForm({
     schema: financingTermsSchema,
     defaultValues: {
-      annual_rate_pct: terms?.annual_rate_pct ?? '',
-      min_deposit_pct: terms?.min_deposit_pct ?? '',
+      annual_rate_pct: toPercentFieldText(terms?.annual_rate_pct),
+      min_deposit_pct: toPercentFieldText(terms?.min_deposit_pct),
       max_term_months: toFieldText(terms?.max_term_months),
     },
     onSubmit: async (values) => {

@@ -13,11 +13,11 @@ import { translate } from '@/lang/translate'
 import VehicleSelectField from '@/screens/agent/VehicleSelectField'
 import QuotePreview from '@/screens/financing/QuotePreview'
 import type { ScreenProps } from '@/types/navigation'
-import { toFieldText } from '@/utils/numbers'
+import { toFieldText, toPercentFieldText } from '@/utils/numbers'
 import { toNamedOption } from '@/utils/options'
 
 const OfferFormScreen = ({ navigation, route }: ScreenProps<'OfferForm'>) => {
-  const { consultationId, vehicle, depositUgx } = route.params
+  const { consultationId, vehicle, depositUgx, publishedTerms } = route.params
   const makeOffer = useMakeOffer(consultationId)
   const form = useApiForm({
     schema: offerSchema,
@@ -25,8 +25,8 @@ const OfferFormScreen = ({ navigation, route }: ScreenProps<'OfferForm'>) => {
       vehicle_id: vehicle ? toNamedOption(vehicle) : null,
       price_ugx: toFieldText(vehicle?.price_ugx),
       deposit_ugx: toFieldText(depositUgx),
-      annual_rate_pct: '',
-      term_months: '',
+      annual_rate_pct: toPercentFieldText(publishedTerms?.annual_rate_pct),
+      term_months: toFieldText(publishedTerms?.max_term_months),
     },
     onSubmit: async (values) => {
       await makeOffer(values)

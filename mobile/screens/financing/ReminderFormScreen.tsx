@@ -1,5 +1,3 @@
-import { useWatch } from 'react-hook-form'
-
 import AppText from '@/components/base/AppText'
 import ChoiceField from '@/components/fields/ChoiceField'
 import DateTimeField from '@/components/fields/DateTimeField'
@@ -31,7 +29,6 @@ const ReminderFormScreen = ({ navigation, route }: ScreenProps<'ReminderForm'>) 
       navigation.goBack()
     },
   })
-  const daysBefore = useWatch({ control: form.control, name: 'days_before' })
 
   return (
     <ScreenContainer>
@@ -41,8 +38,7 @@ const ReminderFormScreen = ({ navigation, route }: ScreenProps<'ReminderForm'>) 
           form={form}
           name="days_before"
           label={translate('DAYS_BEFORE_DUE')}
-          hint={formatDaysBefore(daysBefore)}
-          options={buildOptions(DAYS_BEFORE, String)}
+          options={buildOptions(DAYS_BEFORE, formatDaysBefore)}
         />
         <DateTimeField
           form={form}

@@ -8,6 +8,7 @@ import TextField from '@/components/fields/TextField'
 import { useAccount } from '@/context/AccountContext'
 import { messageSchema } from '@/forms/marketplaceSchemas'
 import { useApiForm } from '@/forms/useApiForm'
+import { useCompanyProfile } from '@/hooks/companies'
 import { useCloseConsultation, useDeclineConsultation, useSendMessage } from '@/hooks/consultations'
 import { translate } from '@/lang/translate'
 import type { ConsultationDetail } from '@/types/api.generated'
@@ -18,10 +19,11 @@ interface ConsultationActionsProps {
 }
 
 const ConsultationActions = ({
-  consultation: { id, vehicle, budget_ugx, offers },
+  consultation: { id, company, vehicle, budget_ugx, offers },
 }: ConsultationActionsProps) => {
   const navigation = useNavigation<Navigation>()
   const isAgent = useAccount().role === 'agent'
+  const publishedTerms = useCompanyProfile(company.id, isAgent).data?.financing_terms
   const closeConsultation = useCloseConsultation(id)
   const declineConsultation = useDeclineConsultation(id)
   const form = useApiForm({
@@ -59,6 +61,7 @@ const ConsultationActions = ({
                 consultationId: id,
                 vehicle,
                 depositUgx: budget_ugx,
+                publishedTerms,
               })
             }
           />

@@ -1,7 +1,9 @@
 import { useState } from 'react'
 
 import Row from '@/components/base/Row'
+import Stack from '@/components/base/Stack'
 import ActionButton from '@/components/buttons/ActionButton'
+import IconButton from '@/components/buttons/IconButton'
 import SearchField from '@/components/fields/SearchField'
 import RecordList from '@/components/layout/RecordList'
 import ActiveFilterChips from '@/components/marketplace/ActiveFilterChips'
@@ -32,16 +34,19 @@ const MarketplaceScreen = () => {
         ItemComponent={VehicleCard}
         header={
           <>
-            <SearchField label={translate('SEARCH_VEHICLES')} {...search.field} />
-            <Row gap="xs" canWrap>
-              <ActionButton
-                variant="secondary"
+            <Row>
+              <Stack isFlexible>
+                <SearchField label={translate('SEARCH_VEHICLES')} {...search.field} />
+              </Stack>
+              <IconButton
+                isFilled
+                color="onPrimary"
                 icon="tune"
                 label={translate('FILTER_AND_SORT')}
                 onPress={() => setIsFiltering(true)}
               />
-              <ActiveFilterChips filters={filters} companies={companies} onChange={setFilters} />
             </Row>
+            <ActiveFilterChips filters={filters} companies={companies} onChange={setFilters} />
           </>
         }
         emptyState={{

@@ -90,7 +90,7 @@ def test_other_amount_is_flagged_once_and_not_applied(agreement, agent, payment_
     decide_charge(payment_id, amount_ugx=150_000)
 
     assert get_outstanding(agreement) == 12_000_000
-    assert list_values(agent, "/payment-exceptions", "reported_amount") == ["UGX 150000"]
+    assert list_values(agent, "/payment-exceptions", "reported_amount") == ["UGX 150,000"]
 
 
 def test_other_currency_is_flagged_and_not_applied(agreement, agent, payment_id, monkeypatch):
