@@ -34,7 +34,7 @@ def generate_agreement_reference() -> str:
 
 
 class Agreement(BaseModel):
-    reference = models.CharField(max_length=11, unique=True, default=generate_agreement_reference)
+    reference = models.CharField(max_length=13, unique=True, default=generate_agreement_reference)
     buyer = models.ForeignKey(User, models.PROTECT, related_name="agreements")
     company = models.ForeignKey(Company, models.PROTECT, db_index=False)
     vehicle = models.ForeignKey(Vehicle, models.PROTECT)

@@ -31,11 +31,10 @@ class KeysetPagination(BasePagination):
         ordering = str(next(iter(queryset.query.order_by), DEFAULT_ORDERING))
         column = ordering.removeprefix("-")
         is_descending = ordering.startswith("-")
-        signer = signing.Signer(salt=f"cursor:{ordering}", sep=".")
 
         queryset = queryset.order_by(ordering, "-id" if is_descending else "id")
         if cursor := request.query_params.get("cursor"):
-            value, row_id = _decode_cursor(signer, cursor)
+            value, row_id = _decode_cursor(ordering, cursor)
             lookup = "lt" if is_descending else "gt"
             # The inclusive bound is what PostgreSQL uses as the start of the index scan.
             queryset = queryset.filter(
@@ -46,9 +45,9 @@ class KeysetPagination(BasePagination):
         rows = list(queryset[: PAGE_SIZE + 1])
         page = rows[:PAGE_SIZE]
         if len(rows) > PAGE_SIZE:
-            position = [str(get_attribute(page[-1], [name])) for name in (column, "id")]
+            position = [get_attribute(page[-1], [name]) for name in (column, "id")]
             self.next_url = replace_query_param(
-                request.build_absolute_uri(), "cursor", signer.sign_object(position)
+                request.build_absolute_uri(), "cursor", encode_cursor(ordering, *position)
             )
         return page
 
@@ -66,9 +65,18 @@ class KeysetPagination(BasePagination):
         return [{"name": "cursor", "in": "query", "required": False, "schema": {"type": "string"}}]
 
 
-def _decode_cursor(signer: signing.Signer, cursor: str) -> list[str]:
+def encode_cursor(ordering: str, value: object, row_id: object) -> str:
+    """Return the cursor of the page after the row with `row_id` and the ordering `value`."""
+    return _build_signer(ordering).sign_object([str(value), str(row_id)])
+
+
+def _build_signer(ordering: str) -> signing.Signer:
+    return signing.Signer(salt=f"cursor:{ordering}", sep=".")
+
+
+def _decode_cursor(ordering: str, cursor: str) -> list[str]:
     try:
-        position: list[str] = signer.unsign_object(cursor)
+        position: list[str] = _build_signer(ordering).unsign_object(cursor)
     except signing.BadSignature:
         raise DomainError("invalid_cursor", _("This list has changed. Refresh it.")) from None
     return position

@@ -44,7 +44,7 @@ def generate_payment_reference() -> str:
 class Payment(BaseModel):
     """Its status and amounts change only under the lock of its agreement."""
 
-    reference = models.CharField(max_length=11, unique=True, default=generate_payment_reference)
+    reference = models.CharField(max_length=13, unique=True, default=generate_payment_reference)
     agreement = models.ForeignKey(Agreement, models.PROTECT, related_name="payments")
     # Copied from the agreement, so that each party's history is one index scan.
     buyer = models.ForeignKey(User, models.PROTECT, related_name="payments", db_index=False)

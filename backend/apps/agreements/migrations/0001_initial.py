@@ -28,7 +28,7 @@ class Migration(migrations.Migration):
                     "reference",
                     models.CharField(
                         default=apps.agreements.models.generate_agreement_reference,
-                        max_length=11,
+                        max_length=13,
                         unique=True,
                     ),
                 ),

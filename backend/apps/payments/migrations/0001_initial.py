@@ -28,7 +28,7 @@ class Migration(migrations.Migration):
                     "reference",
                     models.CharField(
                         default=apps.payments.models.generate_payment_reference,
-                        max_length=11,
+                        max_length=13,
                         unique=True,
                     ),
                 ),
