@@ -37,6 +37,22 @@ def assign_request_id(get_response: GetResponse) -> GetResponse:
     return handle_request
 
 
+def discard_unread_body(get_response: GetResponse) -> GetResponse:
+    """Read a refused request to its end.
+
+    Otherwise granian closes the connection during the upload, and nginx can replace the refusal
+    with a 502.
+    """
+
+    def handle_request(request: HttpRequest) -> HttpResponse:
+        response = get_response(request)
+        if 0 < _get_content_length(request) <= settings.MAX_MULTIPART_BODY_BYTES:
+            request.read()
+        return response
+
+    return handle_request
+
+
 def limit_body_size(get_response: GetResponse) -> GetResponse:
     """Refuse by `Content-Length` before parsing. Django's own limit does not count files."""
 
@@ -45,8 +61,12 @@ def limit_body_size(get_response: GetResponse) -> GetResponse:
             max_bytes = settings.MAX_MULTIPART_BODY_BYTES
         else:
             max_bytes = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
-        if int(request.META.get("CONTENT_LENGTH") or 0) > max_bytes:
+        if _get_content_length(request) > max_bytes:
             return build_too_large_response()
         return get_response(request)
 
     return handle_request
+
+
+def _get_content_length(request: HttpRequest) -> int:
+    return int(request.META.get("CONTENT_LENGTH") or 0)

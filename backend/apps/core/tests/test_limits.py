@@ -7,6 +7,12 @@ def patch_account(user, content):
     return create_client(user).patch("/me", content, content_type="application/json")
 
 
+def test_refused_body_is_read_to_its_end(buyer):
+    response = patch_account(buyer, "x" * 70_000)
+
+    assert response.wsgi_request.read() == b""
+
+
 def test_json_body_above_64_kb_is_refused(buyer):
     response = patch_account(buyer, '{"district": "%s"}' % ("x" * 70_000))
 
