@@ -56,6 +56,8 @@ class User(BaseModel, AbstractBaseUser):
         ]
         indexes = [
             GinIndex(OpClass(Upper("full_name"), name="gin_trgm_ops"), name="user_name_search"),
+            GinIndex(name="user_phone_search", fields=["phone"], opclasses=["gin_trgm_ops"]),
+            models.Index(name="user_by_date", fields=["created_at", "id"]),
             models.Index(name="user_reviewers", fields=["role"], condition=Q(role=Role.REVIEWER)),
             models.Index(
                 name="user_pending_erasure",

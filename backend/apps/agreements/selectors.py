@@ -2,7 +2,8 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet
+from django.db.models import OuterRef, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
 from apps.accounts.models import KycStatus, User
@@ -35,12 +36,12 @@ def filter_agreements(
         is_late = Q(next_due_date__lt=today)
         agreements = agreements.filter(is_late if in_arrears else ~is_late)
     if due_this_week:
-        due_instalments = Instalment.objects.filter(
-            UNPAID, agreement=OuterRef("id"), due_date__range=(today, today + timedelta(days=6))
-        )
-        agreements = agreements.filter(
-            Exists(due_instalments), next_due_date__lte=today + timedelta(days=6)
-        )
+        week_end = today + timedelta(days=6)
+        upcoming = Instalment.objects.filter(UNPAID, agreement=OuterRef("id"), due_date__gte=today)
+        # With EXISTS, PostgreSQL reads every instalment of the week before returning one page.
+        agreements = agreements.alias(
+            upcoming_due_date=Subquery(upcoming.order_by("number").values("due_date")[:1])
+        ).filter(upcoming_due_date__lte=week_end, next_due_date__lte=week_end)
     return agreements
 
 
@@ -83,10 +84,12 @@ def list_schedule_rows(agreement: Agreement, *, today: date) -> list[dict[str, A
 def list_applicants(*, agent: User) -> QuerySet[User]:
     """Return the buyers who have sent the agent's company a consultation or inspection request."""
     to_company = Q(buyer=OuterRef("id"), company=agent.company_id)
-    return User.objects.filter(
-        Exists(Consultation.objects.filter(to_company))
-        | Exists(Inspection.objects.filter(to_company))
+    # With EXISTS, PostgreSQL reads all of the company's requests before returning one page.
+    request_id = Coalesce(
+        Subquery(Consultation.objects.filter(to_company).values("id")[:1]),
+        Subquery(Inspection.objects.filter(to_company).values("id")[:1]),
     )
+    return User.objects.alias(request_id=request_id).filter(request_id__isnull=False)
 
 
 def list_eligible_buyers(*, agent: User, search: str = "") -> QuerySet[User]:

@@ -3,7 +3,8 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import ProtectedError
+from django.db.models import BigIntegerField, Case, ProtectedError, When
+from django.db.models.functions import Cast
 from django.http import Http404
 from django.shortcuts import get_object_or_404
 from django.utils.translation import gettext as _
@@ -19,8 +20,6 @@ from apps.vehicles.models import FinancingTerms, Vehicle, VehicleStatus
 from apps.vehicles.search import get_search_name
 from apps.vehicles.selectors import lock_company_vehicle
 
-UPDATE_BATCH_SIZE = 500
-
 
 @transaction.atomic
 def publish_financing_terms(*, agent: User, company_id: UUID, **values: Any) -> FinancingTerms:
@@ -28,10 +27,13 @@ def publish_financing_terms(*, agent: User, company_id: UUID, **values: Any) -> 
         raise Http404
     company = _lock_company(agent)
     terms, _created = FinancingTerms.objects.update_or_create(company=company, defaults=values)
-    vehicles = list(Vehicle.objects.filter(company=company).only("price_ugx"))
-    for vehicle in vehicles:
-        vehicle.estimated_instalment_ugx = estimate_instalment(vehicle.price_ugx, terms)
-    Vehicle.objects.bulk_update(vehicles, ["estimated_instalment_ugx"], UPDATE_BATCH_SIZE)
+    estimates = [
+        When(price_ugx=price_ugx, then=estimate_instalment(price_ugx, terms))
+        for price_ugx in company.vehicles.values_list("price_ugx", flat=True).distinct()
+    ]
+    company.vehicles.update(
+        estimated_instalment_ugx=Cast(Case(*estimates), output_field=BigIntegerField())
+    )
     record_audit_event(agent, AuditAction.TERMS_PUBLISHED, company.id, company.name)
     return terms
 
