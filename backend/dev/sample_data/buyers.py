@@ -17,11 +17,11 @@ from apps.consultations.offers import make_offer
 from apps.inspections.services import request_inspection
 from apps.kyc.models import DocumentStatus, DocumentType
 from apps.kyc.services import decide_document, submit_document
+from apps.notifications.services import mark_all_read
 from apps.payments.cash import record_cash_receipt
 from apps.payments.initiation import initiate_payment
 from apps.payments.models import PaymentMethod
 from apps.reminders.services import create_reminder
-from apps.notifications.services import mark_all_read
 from apps.reports.portfolio import get_start_of_day
 from apps.reviews.services import save_review
 from apps.vehicles.models import Vehicle
