@@ -1,6 +1,6 @@
 import type { PushPayload, PushService, Unsubscribe } from '@/types/deviceServices'
 
-export interface FakePush extends PushService {
+interface FakePush extends PushService {
   sentPushes: PushPayload[]
   sendPush: (payload: PushPayload) => void
   /** A tap before the app has subscribed is kept, as on a cold start. */

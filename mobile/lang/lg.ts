@@ -113,7 +113,7 @@ const lg: typeof en = {
   // Marketplace
   MARKETPLACE: 'Akatale',
   BROWSE_VEHICLES: 'Laba emmotoka',
-  SEARCH_VEHICLES: 'Noonya ekika oba modolo',
+  SEARCH_VEHICLES: 'Noonya emmotoka',
   FILTER_AND_SORT: 'Sunsula osengeke',
   CLEAR_FILTERS: 'Ggyawo okusunsula',
   SHOW_VEHICLES: 'Laga emmotoka',

@@ -111,7 +111,7 @@ const sw: typeof en = {
   // Marketplace
   MARKETPLACE: 'Soko',
   BROWSE_VEHICLES: 'Tazama magari',
-  SEARCH_VEHICLES: 'Tafuta chapa au modeli',
+  SEARCH_VEHICLES: 'Tafuta gari',
   FILTER_AND_SORT: 'Chuja na panga',
   CLEAR_FILTERS: 'Ondoa vichujio',
   SHOW_VEHICLES: 'Onyesha magari',

@@ -19,7 +19,7 @@ import { spacing } from '@/config/theme'
 import { useAccount } from '@/context/AccountContext'
 import { useLanguage } from '@/context/appState'
 import { translate } from '@/lang/translate'
-import DrawerItem from '@/navigation/DrawerItem'
+import DrawerLink from '@/navigation/DrawerLink'
 import LanguageMenu from '@/navigation/LanguageMenu'
 import { listMenuScreens } from '@/navigation/screensByRole'
 import SignOutDialog from '@/screens/account/SignOutDialog'
@@ -57,7 +57,7 @@ const DrawerMenu = ({ navigation, state }: DrawerContentComponentProps) => {
       </Stack>
       <Stack gap="none" role="menu" style={styles.items}>
         {listMenuScreens(account.role).map(({ name, titleKey, menuIcon }) => (
-          <DrawerItem
+          <DrawerLink
             key={name}
             icon={menuIcon}
             label={translate(titleKey)}
@@ -68,7 +68,7 @@ const DrawerMenu = ({ navigation, state }: DrawerContentComponentProps) => {
       </Stack>
       <Divider />
       <LanguageMenu />
-      <DrawerItem
+      <DrawerLink
         icon="logout"
         label={translate('SIGN_OUT')}
         onPress={() => setIsSigningOut(true)}

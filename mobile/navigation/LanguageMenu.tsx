@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { useAccount } from '@/context/AccountContext'
 import { useUpdateAccount } from '@/hooks/account'
 import { LANGUAGE_OPTIONS, translate } from '@/lang/translate'
-import DrawerItem from '@/navigation/DrawerItem'
+import DrawerLink from '@/navigation/DrawerLink'
 import { showErrorToast } from '@/utils/toasts'
 
 const LanguageMenu = () => {
@@ -13,14 +13,14 @@ const LanguageMenu = () => {
 
   return (
     <>
-      <DrawerItem
+      <DrawerLink
         icon="language"
         label={translate('LANGUAGE')}
         onPress={() => setIsOpen(!isOpen)}
       />
       {isOpen &&
         LANGUAGE_OPTIONS.map(({ value, label }) => (
-          <DrawerItem
+          <DrawerLink
             key={value}
             icon={value === language ? 'radio-button-checked' : 'radio-button-unchecked'}
             label={label}

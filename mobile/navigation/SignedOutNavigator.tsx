@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { navigationTheme } from '@/navigation/navigationTheme'
-import SignInScreen from '@/screens/auth/SignInScreen'
+import WelcomeScreen from '@/screens/auth/WelcomeScreen'
 import VerifyCodeScreen from '@/screens/auth/VerifyCodeScreen'
 import type { Routes } from '@/types/navigation'
 
@@ -11,7 +11,7 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>()
 const SignedOutNavigator = () => (
   <NavigationContainer theme={navigationTheme}>
     <Navigator screenOptions={{ headerShown: false }}>
-      <Screen name="SignIn" component={SignInScreen} />
+      <Screen name="SignIn" component={WelcomeScreen} />
       <Screen name="VerifyCode" component={VerifyCodeScreen} />
     </Navigator>
   </NavigationContainer>

@@ -4,7 +4,7 @@ import { translate } from '@/lang/translate'
 import type { Error as ErrorBody } from '@/types/api.generated'
 import { ApiError } from '@/utils/errors'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 export const TRANSFER_TIMEOUT_MS = 180_000
 
 /** Unauthenticated. On a phone it uses XMLHttpRequest, which can upload a file by its URI. */

@@ -19,7 +19,7 @@ const AgreementCard = ({ item: agreement }: ItemProps<Agreement>) => {
     <Card onPress={() => navigation.navigate('Agreement', { agreementId: agreement.id })}>
       <RecordHeader
         title={isAgent ? formatName(agreement.buyer_name) : agreement.vehicle_name}
-        subtitle={`${isAgent ? agreement.vehicle_name : agreement.company_name} · ${agreement.reference}`}
+        subtitle={`${agreement.reference} · ${isAgent ? agreement.vehicle_name : agreement.company_name}`}
         status={agreement.status}
       />
       <FactRow label={translate('OUTSTANDING')} value={formatUgx(agreement.outstanding_ugx)} />

@@ -23,7 +23,7 @@ const BalanceSummary = ({ agreement }: BalanceSummaryProps) => {
     <Stack>
       <RecordHeader
         title={agreement.vehicle_name}
-        subtitle={`${agreement.company_name} · ${agreement.reference}`}
+        subtitle={`${agreement.reference} · ${agreement.company_name}`}
         status={agreement.status}
       />
       <KeyAmount label={translate('OUTSTANDING')} amountUgx={agreement.outstanding_ugx} />

@@ -6,14 +6,14 @@ import Row from '@/components/base/Row'
 import Touchable from '@/components/base/Touchable'
 import { colors, radii, spacing } from '@/config/theme'
 
-interface DrawerItemProps {
+interface DrawerLinkProps {
   icon: IconName
   label: string
   isActive?: boolean
   onPress: () => void
 }
 
-const DrawerItem = ({ icon, label, isActive = false, onPress }: DrawerItemProps) => {
+const DrawerLink = ({ icon, label, isActive = false, onPress }: DrawerLinkProps) => {
   const color = isActive ? 'primary' : 'secondaryText'
   return (
     <Touchable
@@ -38,4 +38,4 @@ const styles = StyleSheet.create({
   active: { backgroundColor: colors.tint },
 })
 
-export default DrawerItem
+export default DrawerLink

@@ -18,7 +18,7 @@ import { useSendSignInCode } from '@/hooks/auth'
 import { LANGUAGE_OPTIONS, activateLanguage, translate } from '@/lang/translate'
 import type { ScreenProps } from '@/types/navigation'
 
-const SignInScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
+const WelcomeScreen = ({ navigation }: ScreenProps<'SignIn'>) => {
   const { top } = useSafeAreaInsets()
   const language = useLanguage()
   const sendCode = useSendSignInCode()
@@ -68,4 +68,4 @@ const styles = StyleSheet.create({
   content: { padding: spacing.sm },
 })
 
-export default SignInScreen
+export default WelcomeScreen
