@@ -51,6 +51,7 @@ export const radii = { card: 5, menuRow: 8, control: 10, sheet: 20, pill: 999 }
 export const sizes = {
   touchTarget: 44,
   control: 52,
+  chipPadding: 13,
   appBar: 52,
   multilineInput: 110,
   drawer: 280,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import AppText from '@/components/base/AppText'
 import Icon from '@/components/base/Icon'
 import Touchable from '@/components/base/Touchable'
-import { colors, radii, spacing } from '@/config/theme'
+import { colors, radii, sizes } from '@/config/theme'
 import { translate } from '@/lang/translate'
 
 interface ChipProps {
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: sizes.chipPadding,
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
