@@ -31,6 +31,8 @@ module.exports = defineConfig(
     rules: {
       curly: 'error',
       'func-style': 'error',
+      // Playwright requires this pattern in a fixture that depends on no other.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'react/no-multi-comp': 'error',
       'react-hooks/exhaustive-deps': 'error',

@@ -7,7 +7,7 @@ import type { BodyOf, Method, Page, PathOf, ResultOf } from '@/types/operations'
 export interface Records {
   account: Api.Account
   agreements: Api.AgreementDetail[]
-  consultations: Api.Consultation[]
+  consultations: Api.ConsultationDetail[]
   documents: Api.KycDocumentDetail[]
   inspections: Api.InspectionDetail[]
   notifications: Api.Notification[]
@@ -109,6 +109,14 @@ export const createRoutes = (records: Records): Routes => ({
         status: 'requested',
         needs_reply: true,
         reply: '',
+        replied_at: null,
+        decline_reason: '',
+        budget_ugx: body.budget_ugx ?? null,
+        buyer: records.account,
+        company,
+        vehicle: null,
+        messages: [],
+        offers: [],
       }),
     '/devices': ({ body }) => ({ ...body, id: 'device-1' }),
     '/inspections': ({ body }) =>

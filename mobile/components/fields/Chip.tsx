@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native'
 import AppText from '@/components/base/AppText'
 import Icon from '@/components/base/Icon'
 import Touchable from '@/components/base/Touchable'
-import { colors, radii, sizes } from '@/config/theme'
+import { colors, radii, sizes, spacing } from '@/config/theme'
 import { translate } from '@/lang/translate'
 
 interface ChipProps {
