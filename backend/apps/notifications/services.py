@@ -56,7 +56,11 @@ def send_notices(deliveries: Iterable[tuple[User, Notice]]) -> None:
     for notification in notifications:
         if notification.is_reminder and notification.user.sms_reminders:
             enqueue_on_commit(tasks.send_sms_copy, str(notification.id))
-        publish_change(Resource.NOTIFICATION, notification.id, audience_ids=[notification.user_id])
+        # Jobs send reminders by the thousand, and their hints would delay those of payments.
+        if not notification.is_reminder:
+            publish_change(
+                Resource.NOTIFICATION, notification.id, audience_ids=[notification.user_id]
+            )
 
 
 def mark_read(*, user: User, notification_id: UUID) -> None:

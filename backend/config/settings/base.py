@@ -75,6 +75,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=8),
     "timeout": 10,
 }
+# JIT compilation takes longer than any query here; it quadruples the time to reprice vehicles.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off")
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Holds only provider tokens, which therefore stay in process memory.
