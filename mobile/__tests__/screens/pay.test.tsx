@@ -99,6 +99,6 @@ test("support is contacted with the payment's reference", async () => {
   await pressButton('WhatsApp')
 
   expect(services.openUrl).toHaveBeenCalledWith(
-    'https://wa.me/256700000999?text=I%20need%20help%20with%20payment%20P-2345-6789',
+    'https://wa.me/256700000999?text=I%20need%20help%20with%20payment%20P-23456-789CD',
   )
 })

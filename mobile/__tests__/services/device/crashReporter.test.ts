@@ -29,6 +29,6 @@ test('the report that Bugsnag sends holds no personal data', async () => {
 
   await waitFor(() => expect(sendRequest).toHaveBeenCalledTimes(2))
   const report = sendRequest.mock.lastCall?.[1]?.body as string
-  expect(report).toContain('Upload failed')
+  expect(report).toContain(`Upload failed: ${SECRETS.map(() => '[redacted]').join(', ')}`)
   expect(SECRETS.filter((secret) => report.includes(secret))).toEqual([])
 })
