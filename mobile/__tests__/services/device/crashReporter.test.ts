@@ -25,10 +25,10 @@ test('the report that Bugsnag sends holds no personal data', async () => {
   const reportError = startCrashReporter('0123456789abcdef0123456789abcdef')
   await fetch(SECRETS[1]!)
 
-  reportError(new Error(`Upload failed: ${SECRETS.join(', ')}`, { cause: { SECRETS } }))
+  reportError(new Error(`Upload failed: ${SECRETS.join(' ')}`, { cause: { SECRETS } }))
 
   await waitFor(() => expect(sendRequest).toHaveBeenCalledTimes(2))
   const report = sendRequest.mock.lastCall?.[1]?.body as string
-  expect(report).toContain(`Upload failed: ${SECRETS.map(() => '[redacted]').join(', ')}`)
+  expect(report).toContain(`Upload failed: ${SECRETS.map(() => '[redacted]').join(' ')}`)
   expect(SECRETS.filter((secret) => report.includes(secret))).toEqual([])
 })
